@@ -28,7 +28,8 @@ function writerOver(transaction: IDBPTransaction<unknown, string[], 'readwrite'>
   return {
     row: async (kind, id) => ((await records.get(keyOf({ kind, id }))) as Filed | undefined)?.row,
     async list(kind, { of = EVERY_RECORD, from = '', to = '\uffff', descending, limit }) {
-      if (from >= to) return [];
+      // IndexedDB rejects an empty range, and takes a limit of 0 to mean none.
+      if (from >= to || limit === 0) return [];
       const range = IDBKeyRange.bound(listingKey(kind, of, from), listingKey(kind, of, to), false, true);
       const listings = records.index('listings');
       let found: Filed[];
