@@ -220,6 +220,22 @@ describe('deleting a member', () => {
     expect(await phone.shelf('drafts')).toMatchObject([{ key: 'partner' }]);
   });
 
+  test('does not bring back a partner who had left her class', async () => {
+    await phone.update('classes', duet, { attendees: [{ memberId: hana }] });
+    await phone.remove('members', hana);
+    await converge(phone, tablet);
+    expect(await tablet.list('classes')).toEqual([]);
+  });
+
+  test('does not bring that partner back when the class has since gone to someone else', async () => {
+    const mina = await phone.create('members', { name: 'Mina' });
+    await phone.update('classes', duet, { attendees: [{ memberId: hana }] });
+    await phone.update('classes', duet, { attendees: [{ memberId: mina }] });
+    await phone.remove('members', hana);
+    await converge(phone, tablet);
+    expect(await attendeesOn(tablet)).toEqual([{ memberId: mina }]);
+  });
+
   test('keeps an unsent class that was hers and has since gone to someone else', async () => {
     const handedOver = await phone.create('classes', { startAt, attendees: [{ memberId: hana }] });
     await phone.update('classes', handedOver, { attendees: [{ memberId: yui }] });

@@ -1,4 +1,6 @@
 import { withoutTarget } from '../edits/cascade';
+import { deleteOf } from '../edits/change';
+import { targetsOf } from '../records/references';
 import { keyOf } from '../records/row';
 import type { DeviceWriter, QueuedChange, QueuedEdit } from './database';
 import { inOrder } from './outbox';
@@ -10,29 +12,53 @@ export async function forgetMember(writer: DeviceWriter, memberId: string): Prom
   }
   for (const shelf of ['outbox', 'refused'] as const) {
     const edits = inOrder(await writer.entries(shelf));
-    for (const edit of withoutMember(edits, memberId)) {
+    for (const edit of withoutMember(edits, memberId, shelf === 'outbox')) {
       if (edit.changes.length > 0) await writer.putEntry(shelf, edit.id, edit);
       else await writer.removeEntry(shelf, edit.id);
     }
   }
 }
 
-function withoutMember<Edit extends QueuedEdit>(edits: readonly Edit[], memberId: string): Edit[] {
-  // A class booked for her alone may have been given to someone else since. Its create waits here for that change.
+const namesMembers = ({ kind, seen = {} }: QueuedChange): boolean =>
+  targetsOf(kind, seen).some((target) => target.kind === 'members');
+
+/** One change that does what both do. */
+function combined(earlier: QueuedChange, later: QueuedChange): QueuedChange {
+  const seen = earlier.op === 'update' && { seen: { ...later.seen, ...earlier.seen } };
+  return { ...earlier, ...seen, fields: { ...earlier.fields, ...later.fields }, memberIds: later.memberIds };
+}
+
+function withoutMember<Edit extends QueuedEdit>(edits: readonly Edit[], memberId: string, applied: boolean): Edit[] {
+  // A class that was hers alone may have been given to someone else since. What made it hers waits here for that change.
   const withheld = new Map<string, QueuedChange>();
+  const deletions = new Map<string, QueuedChange>();
 
   function strip(original: QueuedChange): QueuedChange[] {
     if (original.op === 'delete') return [original];
+    const key = keyOf(original);
     const memberIds = original.memberIds.filter((id) => id !== memberId);
     const stripped = { ...withoutTarget(original, { kind: 'members', id: memberId }).change, memberIds };
-    const create = withheld.get(keyOf(original));
-    const change = create ? { ...create, fields: { ...create.fields, ...stripped.fields }, memberIds } : stripped;
+    const earlier = withheld.get(key);
+    const change = earlier ? combined(earlier, stripped) : stripped;
     const isHersAlone = memberIds.length === 0 && original.memberIds.length > 0;
-    if (isHersAlone && change.op === 'create') withheld.set(keyOf(change), change);
-    if (isHersAlone) return [];
-    withheld.delete(keyOf(change));
-    return [change];
+    if (!isHersAlone) {
+      withheld.delete(key);
+      deletions.delete(key);
+      return [change];
+    }
+    // Dropping a change that took the others out of a class would put them back in. The class goes with her instead.
+    const removedOthers = applied && change.op === 'update' && namesMembers(change);
+    if (change.op === 'create' || removedOthers) withheld.set(key, change);
+    if (!removedOthers) return [];
+    const deletion = { ...deleteOf(change.kind, change.id), memberIds };
+    deletions.set(key, deletion);
+    return [deletion];
   }
 
-  return edits.map((edit) => ({ ...edit, changes: edit.changes.flatMap(strip) }));
+  const stripped = edits.map((edit) => ({ ...edit, changes: edit.changes.flatMap(strip) }));
+  const standing = new Set([...edits.flatMap(({ changes }) => changes), ...deletions.values()]);
+  return stripped.map((edit) => ({
+    ...edit,
+    changes: edit.changes.filter((change) => change.op !== 'delete' || standing.has(change)),
+  }));
 }
