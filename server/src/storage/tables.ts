@@ -53,7 +53,7 @@ interface ReceiptTable {
   error: string | null;
 }
 
-type SnakeCase<Name> = Name extends `${infer Head}-${infer Tail}` ? `${Head}_${Tail}` : Name;
+type SnakeCase<Name> = Name extends `${infer Head}-${infer Tail}` ? `${Head}_${SnakeCase<Tail>}` : Name;
 
 export type RecordTableName = SnakeCase<KindName>;
 
@@ -65,7 +65,7 @@ export type Tables = Record<RecordTableName, RecordTable> & {
   receipts: ReceiptTable;
 };
 
-export const tableOf = Object.fromEntries(kindNames.map((kind) => [kind, kind.replace('-', '_')])) as Record<
+export const tableOf = Object.fromEntries(kindNames.map((kind) => [kind, kind.replaceAll('-', '_')])) as Record<
   KindName,
   RecordTableName
 >;

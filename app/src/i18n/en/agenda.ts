@@ -1,1 +1,6 @@
-export const agenda = {};
+export const agenda = {
+  noneToday: 'No classes today',
+  noneThatDay: 'No classes on this day',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+};

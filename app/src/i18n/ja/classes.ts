@@ -1,3 +1,27 @@
 import type { classes as english } from '../en/classes';
 
-export const classes: typeof english = {};
+export const classes: typeof english = {
+  class: 'レッスン',
+  add: 'レッスンを追加',
+  edit: 'レッスンを編集',
+  prepare: '準備',
+  feedback: '記録',
+  feedbackDone: '記録済み',
+  feedbackPart: '記録 {{written}}/{{expected}}',
+  noPackage: '回数券なし',
+  remove: '{{name}}を外す',
+  overbooked: '残り回数を超える予約になります',
+  chooseMember: '会員を選択',
+  conflict: '{{time}} {{names}} のレッスンと重なります。このまま保存もできます。',
+  date: '日付',
+  cancel: 'レッスンをキャンセル',
+  cancelWarning: 'キャンセルすると元に戻せません。',
+  rebook: '再予約',
+  writeFeedback: '記録を書く',
+  complete: '完了にする',
+  noShow: '無断キャンセルにする',
+  revert: '予定に戻す',
+  deleteWarning: 'レッスンとその記録が削除されます。',
+  minutes: '{{n}}分',
+  reminderAt: '{{time}}に通知',
+};

@@ -1,3 +1,25 @@
 import type { notes as english } from '../en/notes';
 
-export const notes: typeof english = {};
+export const notes: typeof english = {
+  history: 'レッスン履歴',
+  feedback: 'レッスン記録',
+  privateSpace: '指導ノート',
+  add: '追加',
+  saveAndComplete: '保存して完了にする',
+  rating: '評価 {{n}}/5',
+  nothingYet: 'まだ記録がありません',
+  nothingYetHint: 'レッスンを完了して記録を書きましょう。',
+  bold: '太字',
+  italic: '斜体',
+  underline: '下線',
+  list: '箇条書き',
+  deleteWarning: 'このメモが削除されます。',
+  item: '項目{{n}}',
+  prep: '準備メモ',
+  cautions: '注意点',
+  addMemo: 'メモを追加',
+  memos: 'メモ',
+  lastFeedback: '前回の記録',
+  writePrep: '準備メモを書く',
+  reuse: 'このレッスンで使う',
+};

@@ -1,3 +1,27 @@
 import type { classes as english } from '../en/classes';
 
-export const classes: typeof english = {};
+export const classes: typeof english = {
+  class: '수업',
+  add: '수업 추가',
+  edit: '수업 수정',
+  prepare: '수업 준비',
+  feedback: '피드백',
+  feedbackDone: '피드백 완료',
+  feedbackPart: '피드백 {{written}}/{{expected}}',
+  noPackage: '수강권 없음',
+  remove: '{{name}} 빼기',
+  overbooked: '잔여 횟수보다 예약이 많습니다',
+  chooseMember: '회원 선택',
+  conflict: '{{time}} {{names}} 수업과 겹칩니다. 그대로 저장할 수 있습니다.',
+  date: '날짜',
+  cancel: '수업 취소',
+  cancelWarning: '취소하면 되돌릴 수 없습니다.',
+  rebook: '다시 예약',
+  writeFeedback: '피드백 작성',
+  complete: '수업 완료',
+  noShow: '노쇼 처리',
+  revert: '예정으로 되돌리기',
+  deleteWarning: '수업과 피드백이 삭제됩니다.',
+  minutes: '{{n}}분',
+  reminderAt: '{{time}}에 알림',
+};

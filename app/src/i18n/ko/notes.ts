@@ -1,3 +1,25 @@
 import type { notes as english } from '../en/notes';
 
-export const notes: typeof english = {};
+export const notes: typeof english = {
+  history: '수업 이력',
+  feedback: '수업 피드백',
+  privateSpace: '강사 노트',
+  add: '추가',
+  saveAndComplete: '저장하고 수업 완료',
+  rating: '평가 {{n}}/5',
+  nothingYet: '아직 기록이 없습니다',
+  nothingYetHint: '수업을 완료하고 피드백을 작성해 보세요.',
+  bold: '굵게',
+  italic: '기울임',
+  underline: '밑줄',
+  list: '목록',
+  deleteWarning: '이 노트가 삭제됩니다.',
+  item: '항목 {{n}}',
+  prep: '수업 준비 노트',
+  cautions: '주의사항',
+  addMemo: '메모 추가',
+  memos: '메모',
+  lastFeedback: '지난 수업 피드백',
+  writePrep: '준비 노트 작성',
+  reuse: '이 수업에 사용',
+};

@@ -1,0 +1,25 @@
+import {
+  addDays,
+  feedbackProgress,
+  listRecords,
+  localInstant,
+  type CalendarDate,
+  type Class,
+  type DeviceReader,
+  type FeedbackProgress,
+} from '@pilates/core';
+
+export type AgendaEntry = Class & { feedback: FeedbackProgress };
+
+export async function readAgenda(reader: DeviceReader, first: CalendarDate, days: number): Promise<AgendaEntry[]> {
+  const classes = await listRecords(reader, 'classes', {
+    from: localInstant(first),
+    to: localInstant(addDays(first, days)),
+  });
+  return Promise.all(
+    classes.map(async (lesson) => ({
+      ...lesson,
+      feedback: feedbackProgress(lesson, await listRecords(reader, 'class-feedback', { of: lesson.id })),
+    })),
+  );
+}

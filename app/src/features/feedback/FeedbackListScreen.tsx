@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import type { ScreenOf } from '../../navigation/routes';
+import { HistoryList } from './HistoryScreen';
+
+export function FeedbackListScreen({ route }: ScreenOf<'FeedbackList'>): ReactNode {
+  return <HistoryList feedbackOnly memberId={route.params.memberId} />;
+}
