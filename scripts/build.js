@@ -9,7 +9,7 @@ const { dependencies } = JSON.parse(readFileSync('server/package.json', 'utf8'))
 
 await buildWeb({ root: 'app', logLevel: 'warn' });
 await bundle({
-  entryPoints: ['server/src/main.ts'],
+  entryPoints: ['server/src/main.ts', 'server/src/demo.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',
