@@ -4,6 +4,7 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useLocal } from '../../data/useLocal';
 import { useNow } from '../../data/useNow';
 import { useFormat } from '../../i18n/useFormat';
@@ -12,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { RowCard, Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { ClassRow } from './ClassRow';
 import { readAgenda } from './readAgenda';
 import { WeekGrid } from './WeekGrid';
@@ -21,6 +23,7 @@ export function ScheduleScreen(): ReactNode {
   const format = useFormat();
   const routes = useRoutes();
   const now = useNow();
+  const isWide = useIsWide();
   const [chosen, setChosen] = useState<CalendarDate>();
   const date = chosen ?? localDate(now);
   const monday = mondayOf(date);
@@ -45,34 +48,47 @@ export function ScheduleScreen(): ReactNode {
       />
     </>
   );
+  const dayTitle = format.date(date, 'withWeekday');
+  const dayList = (
+    <>
+      {' '}
+      {ofDay?.length === 0 && <Text color="muted">{t('agenda.noneThatDay')}</Text>}
+      <RowCard>
+        {ofDay?.map((lesson) => (
+          <ClassRow key={lesson.id} lesson={lesson} now={now} />
+        ))}
+      </RowCard>
+    </>
+  );
   return (
-    <Screen
-      root
-      title={format.date(date, 'month')}
-      actions={weekButtons}
-      footer={
-        <Button
-          look="primary"
-          icon={PlusIcon}
-          label={t('classes.add')}
-          onPress={() => routes.navigate('ClassEditor', { date })}
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {' '}
+      <Screen
+        root
+        title={format.date(date, 'month')}
+        actions={weekButtons}
+        footer={
+          <Button
+            look="primary"
+            icon={PlusIcon}
+            label={t('classes.add')}
+            onPress={() => routes.navigate('ClassEditor', { date })}
+          />
+        }
+      >
+        <WeekGrid
+          days={Array.from({ length: 7 }, (_, index) => addDays(monday, index))}
+          selected={date}
+          lessons={week ?? []}
+          onSelect={setChosen}
         />
-      }
-    >
-      <WeekGrid
-        days={Array.from({ length: 7 }, (_, index) => addDays(monday, index))}
-        selected={date}
-        lessons={week ?? []}
-        onSelect={setChosen}
-      />
-      <Section title={format.date(date, 'withWeekday')}>
-        {ofDay?.length === 0 && <Text color="muted">{t('agenda.noneThatDay')}</Text>}
-        <RowCard>
-          {ofDay?.map((lesson) => (
-            <ClassRow key={lesson.id} lesson={lesson} now={now} />
-          ))}
-        </RowCard>
-      </Section>
-    </Screen>
+        {!isWide && <Section title={dayTitle}>{dayList}</Section>}
+      </Screen>
+      {isWide && (
+        <Screen root title={dayTitle}>
+          {dayList}
+        </Screen>
+      )}
+    </View>
   );
 }

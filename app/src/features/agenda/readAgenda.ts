@@ -8,6 +8,7 @@ import {
   type DeviceReader,
   type FeedbackProgress,
 } from '@pilates/core';
+import { readFeedbackOf } from '../feedback/readFeedbackOf';
 
 export type AgendaEntry = Class & { feedback: FeedbackProgress };
 
@@ -19,7 +20,7 @@ export async function readAgenda(reader: DeviceReader, first: CalendarDate, days
   return Promise.all(
     classes.map(async (lesson) => ({
       ...lesson,
-      feedback: feedbackProgress(lesson, await listRecords(reader, 'class-feedback', { of: lesson.id })),
+      feedback: feedbackProgress(lesson, await readFeedbackOf(reader, lesson.id)),
     })),
   );
 }

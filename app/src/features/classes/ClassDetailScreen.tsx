@@ -1,14 +1,11 @@
 import {
   canMove,
   feedbackProgress,
-  listRecords,
   localDate,
   reminderTime,
   updateOf,
   type Attendee,
   type ClassStatus,
-  type DeviceReader,
-  type Feedback,
 } from '@pilates/core';
 import BellIcon from 'lucide-react-native/icons/bell';
 import PencilIcon from 'lucide-react-native/icons/pencil';
@@ -30,6 +27,7 @@ import { Badge } from '../../ui/notices';
 import { useAsk } from '../../ui/questions';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { readFeedbackOf } from '../feedback/readFeedbackOf';
 import { Cautions } from '../members/Cautions';
 import { DeleteMenu } from '../members/DeleteMenu';
 import { describeBalance } from '../packages/PackageBalance';
@@ -38,9 +36,6 @@ import { typeAndEquipment } from './describeClass';
 import { feedbackLabel } from './feedbackLabel';
 import { StatusBadge } from './StatusBadge';
 import { useClassTime } from './useClassTime';
-
-export const readFeedbackOf = (reader: DeviceReader, classId: string): Promise<Feedback[]> =>
-  listRecords(reader, 'class-feedback', { of: classId });
 
 function AttendeeRow({ attendee: { memberId, packageId } }: { attendee: Attendee }): ReactNode {
   const { t } = useTranslation();

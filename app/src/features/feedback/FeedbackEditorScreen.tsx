@@ -1,86 +1,15 @@
-import { feedbackIdOf, feedbackProgress, ratings, unique, type Class } from '@pilates/core';
-import { useField, useFormikContext } from 'formik';
-import XIcon from 'lucide-react-native/icons/x';
+import { feedbackIdOf, feedbackProgress, ratings } from '@pilates/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverview } from '../../data/overview';
 import { useLocal, useRecord } from '../../data/useLocal';
-import { ChoiceField, Field, TextField } from '../../forms/fields';
+import { ChoiceField, TextField } from '../../forms/fields';
 import { RecordForm } from '../../forms/RecordForm';
 import { MissingScreen } from '../../navigation/MissingScreen';
 import type { ScreenOf } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
-import { Checkbox, Choices } from '../../ui/choices';
-import { Input } from '../../ui/Input';
-import { Column, Row } from '../../ui/layout';
-import { readFeedbackOf } from '../classes/ClassDetailScreen';
-
-function ExercisesField(): ReactNode {
-  const { t } = useTranslation();
-  const {
-    values: { exercises, typing },
-    setValues,
-  } = useFormikContext<{ exercises: string[]; typing: string }>();
-  const set = (next: string[], text: string): unknown =>
-    setValues((values) => ({ ...values, exercises: unique(next), typing: text }));
-  const add = (): unknown => typing.trim() && set([...exercises, typing.trim()], '');
-  const label = t('sync.field.exercises');
-  return (
-    <Field name="exercises" label={label}>
-      <Row wrap>
-        {exercises.map((tag) => (
-          <Button
-            key={tag}
-            icon={XIcon}
-            label={tag}
-            onPress={() =>
-              set(
-                exercises.filter((each) => each !== tag),
-                typing,
-              )
-            }
-          />
-        ))}
-      </Row>
-      <Row>
-        <Column grow>
-          <Input label={label} value={typing} onChangeText={(text) => set(exercises, text)} onSubmitEditing={add} />
-        </Column>
-        <Button label={t('notes.add')} onPress={add} />
-      </Row>
-    </Field>
-  );
-}
-
-function PainField(): ReactNode {
-  const { t } = useTranslation();
-  const [{ value }, , { setValue }] = useField<boolean>('pain');
-  return (
-    <>
-      <Checkbox label={t('sync.field.pain')} checked={value} onChange={setValue} />
-      {value && <TextField multiline name="painNote" label={t('sync.field.painNote')} />}
-    </>
-  );
-}
-
-export function AttendeeSwitch({
-  lesson,
-  memberId,
-  onChange,
-}: {
-  lesson: Class;
-  memberId: string;
-  onChange: (memberId: string) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { nameOf } = useOverview();
-  const options = lesson.attendees.map((each) => ({ value: each.memberId, label: nameOf(each.memberId) }));
-  return (
-    options.length > 1 && (
-      <Choices label={t('sync.field.attendees')} options={options} chosen={memberId} onPress={onChange} />
-    )
-  );
-}
+import { AttendeeSwitch } from '../classes/AttendeeSwitch';
+import { ExercisesField, PainField } from './fields';
+import { readFeedbackOf } from './readFeedbackOf';
 
 export function FeedbackEditorScreen({ route: { params }, navigation }: ScreenOf<'FeedbackEditor'>): ReactNode {
   const { classId, fix } = params;

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/notices';
 import { Screen } from '../../ui/Screen';
 import { useIsWide } from '../../ui/theme';
-import { MemberDetail } from './MemberDetailScreen';
+import { MemberDetail } from './MemberDetail';
 import { MemberList } from './MemberList';
 
 export function MembersScreen(): ReactNode {

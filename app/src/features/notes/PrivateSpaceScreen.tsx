@@ -1,73 +1,26 @@
-import { listRecords, localDate, upcomingBookings, updateOf, type DeviceReader, type Note } from '@pilates/core';
-import PencilIcon from 'lucide-react-native/icons/pencil';
+import { listRecords, upcomingBookings, updateOf, type DeviceReader, type Note } from '@pilates/core';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverview } from '../../data/overview';
-import { PendingBadge } from '../../data/PendingBadge';
 import { useLocal, useRecord } from '../../data/useLocal';
 import { useNow } from '../../data/useNow';
 import { useSave } from '../../data/useSave';
-import { useFormat } from '../../i18n/useFormat';
-import { useRoutes, type ScreenOf } from '../../navigation/routes';
+import type { ScreenOf } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Checkbox, Choices } from '../../ui/choices';
-import { Card, Row, Section } from '../../ui/layout';
-import { Banner } from '../../ui/notices';
+import { Choices } from '../../ui/choices';
+import { Card, Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { AttendeeSwitch } from '../classes/AttendeeSwitch';
 import { useClassTime } from '../classes/useClassTime';
-import { AttendeeSwitch } from '../feedback/FeedbackEditorScreen';
 import { FeedbackSummary } from '../feedback/FeedbackSummary';
 import { readHistory } from '../feedback/readHistory';
 import { Cautions } from '../members/Cautions';
 import { useSummary } from '../packages/useBalances';
-import { RichText } from './richText';
+import { NoteCard } from './NoteCard';
 
 const readNotes = (reader: DeviceReader, memberId: string): Promise<Note[]> =>
   listRecords(reader, 'private-notes', { of: memberId, descending: true });
-
-function NoteCard({ note, children }: { note: Note; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const routes = useRoutes();
-  const save = useSave();
-  const tick = (itemId: string, done: boolean): unknown =>
-    save([
-      updateOf('private-notes', note, {
-        checklist: note.checklist.map((item) => (item.id === itemId ? { ...item, done } : item)),
-      }),
-    ]);
-  return (
-    <Card>
-      <Row spread>
-        <Text variant="caption" color="muted">
-          {format.date(localDate(note.updatedAt))}
-        </Text>
-        <PendingBadge kind="private-notes" id={note.id} />
-        <Button
-          look="bare"
-          iconOnly
-          icon={PencilIcon}
-          label={t('common.edit')}
-          onPress={() =>
-            routes.navigate(note.kind === 'memo' ? 'MemoEditor' : 'PrepEditor', {
-              memberId: note.memberId,
-              noteId: note.id,
-            })
-          }
-        />
-      </Row>
-      {!!note.body && <RichText html={note.body} />}
-      {!!note.plan && <Text>{note.plan}</Text>}
-      {!!note.cautions && <Banner message={note.cautions} />}
-      {note.checklist.map((item) => (
-        <Checkbox key={item.id} label={item.text} checked={item.done} onChange={(done) => tick(item.id, done)} />
-      ))}
-      {children}
-    </Card>
-  );
-}
 
 export function PrivateSpaceScreen({ route: { params }, navigation }: ScreenOf<'PrivateSpace'>): ReactNode {
   const { memberId } = params;
