@@ -24,6 +24,8 @@ test('the teaching day runs offline, survives a restart, and reaches a second de
   await app.tap('Add memo');
   await app.page.locator('.ProseMirror').click();
   await app.tap('Bold');
+  // The editor takes the focus back a frame after a toolbar button.
+  await expect(app.page.locator('.ProseMirror')).toBeFocused();
   await app.page.keyboard.type('Left knee');
   await app.tap('Save');
   await expect(app.page.locator('b', { hasText: 'Left knee' })).toBeVisible();

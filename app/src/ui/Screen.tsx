@@ -27,7 +27,8 @@ export function Screen({ title, subtitle, root, actions, footer, scroll = true, 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const bottom = root ? 0 : insets.bottom;
+  // Inside a tab, the tab bar already clears the home bar.
+  const bottom = navigation.getParent() ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap="xs" style={[styles.column, styles.header, !root && styles.headerWithBack]}>
